@@ -1,0 +1,15 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type Routes = {
+  NowPlaying: undefined;
+  Schedule: undefined;
+  ShowDetail: { showId: string };
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
+  Routes,
+  Name
+>;
+
+export type InfoTopic = 'statuses' | 'errors' | 'data';

@@ -1,0 +1,56 @@
+import type { StreamSource } from './station';
+
+export interface Show {
+  id: string;
+  title: string;
+  djNames: string[];
+  description: string | null;
+  genres: string[];
+  sourceUrl: string | null;
+}
+
+/** Airs when the season's week number, modulo `every`, is `week`. */
+export interface Rotation {
+  every: number;
+  week: number;
+}
+
+export interface Slot {
+  id: string;
+  showId: string;
+  /** Monday is 1 and Sunday is 7. */
+  weekday: number;
+  startMinute: number;
+  endMinute: number;
+  timezone: string;
+  /** Shared by the two halves of a slot that crosses midnight. */
+  airingId: string;
+  rotation: Rotation;
+  /** Days since the day the station lists it under, which is the day that decides its week. */
+  daysLate: number;
+}
+
+export interface ScheduleSnapshot {
+  /** ISO datetime. */
+  fetchedAt: string;
+  shows: Show[];
+  slots: Slot[];
+  streams: StreamSource[];
+  sourceVersion: string | null;
+  /** The station-time date that opens week 0, in days since 1970. Null when nothing rotates. */
+  seasonFirstDay: number | null;
+}
+
+export type ListingFailure =
+  | { cause: 'http'; status: number }
+  | {
+      cause:
+        | 'unreachable'
+        | 'timeout'
+        | 'tooLarge'
+        | 'tooManyRows'
+        | 'broken'
+        | 'otherFormat'
+        | 'noRows'
+        | 'noSeason';
+    };
