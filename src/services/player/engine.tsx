@@ -1,0 +1,106 @@
+import { createRef, memo, type ReactElement } from 'react';
+import {
+  DeviceEventEmitter,
+  StyleSheet,
+  type NativeSyntheticEvent,
+} from 'react-native';
+import Video, { type VideoRef } from 'react-native-video';
+import type { Caption } from '@customTypes/player';
+import type { StreamSource } from '@customTypes/station';
+import { faultKind } from './faults';
+import { LIVE_EVENT, type LiveEvent, type LiveMetadata } from './native';
+import type { EngineEvent, MountedEngine } from './ports';
+
+/**
+ * The phone engine, on the patched react-native-video. A locked Android phone applies no
+ * props, so the view's props never change and everything goes through its ref.
+ */
+export function createEngine(): MountedEngine {
+  const video = createRef<VideoRef>();
+  let listener: ((event: EngineEvent) => void) | undefined;
+  let latest: { attempt: number; stream: StreamSource } | undefined;
+  let caption: Caption = { title: '', artist: '' };
+
+  function receive({ type, attempt, code }: LiveEvent): void {
+    listener?.(
+      type === 'error'
+        ? { type, attempt, kind: faultKind(code) }
+        : { type, attempt },
+    );
+  }
+
+  function sendSource(): void {
+    if (!latest) {
+      return;
+    }
+    const { attempt, stream } = latest;
+    // Before Android 13 the notification's second line is the description.
+    const metadata: LiveMetadata = {
+      ...caption,
+      description: caption.artist,
+      attempt,
+    };
+    video.current?.setSource({
+      uri: stream.url,
+      type: stream.format === 'hls' ? 'm3u8' : undefined,
+      metadata,
+    });
+  }
+
+  /** The patched pause drops the connection and its buffer, so resume has nothing old to play. */
+  function hold(): void {
+    video.current?.pause();
+    video.current?.resume();
+  }
+
+  const patchedProps = {
+    [LIVE_EVENT]: (event: NativeSyntheticEvent<LiveEvent>) =>
+      receive(event.nativeEvent),
+  };
+
+  function Surface(): ReactElement {
+    return (
+      <Video
+        {...patchedProps}
+        ref={video}
+        style={styles.hidden}
+        paused
+        playInBackground
+        playWhenInactive
+        showNotificationControls
+        ignoreSilentSwitch="ignore"
+        preventsDisplaySleepDuringVideoPlayback={false}
+        minLoadRetryCount={0}
+        focusable={false}
+      />
+    );
+  }
+
+  return {
+    Surface: memo(Surface),
+    connect(attempt, stream) {
+      latest = { attempt, stream };
+      hold();
+      sendSource();
+    },
+    hold,
+    stop: () => video.current?.pause(),
+    setCaption(next) {
+      caption = next;
+      sendSource();
+    },
+    listen(next) {
+      listener = next;
+      const subscription = DeviceEventEmitter.addListener(LIVE_EVENT, receive);
+      return () => {
+        listener = undefined;
+        subscription.remove();
+      };
+    },
+  };
+}
+
+const styles = StyleSheet.create({
+  // Not `display: none`, which would leave the native view unmounted.
+  hidden: { position: 'absolute', width: 0, height: 0 },
+});

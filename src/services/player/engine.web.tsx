@@ -1,0 +1,105 @@
+import { createRef, memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Video, { type VideoRef } from 'react-native-video';
+import { faultKind } from './faults';
+import type { EngineEvent, MountedEngine } from './ports';
+
+const SESSION_ACTIONS = {
+  play: 'play',
+  pause: 'pause',
+  stop: 'pause',
+} as const;
+
+/**
+ * The browser engine. react-native-video's own web events, source handling and media
+ * session all resume old audio or announce sound too early, so this drives its element.
+ */
+export function createEngine(): MountedEngine {
+  const video = createRef<VideoRef>();
+  let listener: ((event: EngineEvent) => void) | undefined;
+  let connection: AbortController | undefined;
+
+  const element = (): HTMLVideoElement | null | undefined =>
+    video.current?.nativeHtmlVideoRef?.current;
+
+  function close(shown: MediaSessionPlaybackState): void {
+    connection?.abort();
+    // Pausing would leave the socket open and the buffer full.
+    element()?.removeAttribute('src');
+    element()?.load();
+    navigator.mediaSession.playbackState = shown;
+  }
+
+  function open(media: HTMLVideoElement, attempt: number, url: string): void {
+    connection = new AbortController();
+    const { signal } = connection;
+    const on = (name: keyof HTMLMediaElementEventMap, task: () => void): void =>
+      media.addEventListener(name, task, { signal });
+
+    on('playing', () => listener?.({ type: 'sound', attempt }));
+    on('waiting', () => listener?.({ type: 'dry', attempt }));
+    on('ended', () => listener?.({ type: 'end', attempt }));
+    on('error', () =>
+      listener?.({
+        type: 'error',
+        attempt,
+        kind: faultKind(media.error?.code ?? 0),
+      }),
+    );
+    on('pause', () => {
+      // Otherwise the browser itself paused: a call, another app, headphones out.
+      if (!media.ended && !media.error) {
+        listener?.({ type: 'pause' });
+      }
+    });
+
+    media.src = url;
+    media.play().catch((refusal: DOMException) => {
+      // Every other rejection is an `error` event or a connection closed on purpose.
+      if (refusal.name === 'NotAllowedError' && !signal.aborted) {
+        listener?.({ type: 'pause' });
+      }
+    });
+  }
+
+  function setHandlers(active: boolean): void {
+    for (const [action, type] of Object.entries(SESSION_ACTIONS)) {
+      navigator.mediaSession.setActionHandler(
+        action as MediaSessionAction,
+        active ? () => listener?.({ type }) : null,
+      );
+    }
+  }
+
+  function Surface(): ReactElement {
+    return <Video ref={video} paused style={styles.hidden} />;
+  }
+
+  return {
+    Surface: memo(Surface),
+    connect(attempt, stream) {
+      close('playing');
+      const media = element();
+      if (media) {
+        open(media, attempt, stream.url);
+      }
+    },
+    hold: () => close('playing'),
+    stop: () => close('paused'),
+    setCaption(caption) {
+      navigator.mediaSession.metadata = new MediaMetadata(caption);
+    },
+    listen(next) {
+      listener = next;
+      setHandlers(true);
+      return () => {
+        listener = undefined;
+        setHandlers(false);
+      };
+    },
+  };
+}
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+});

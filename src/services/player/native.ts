@@ -1,0 +1,33 @@
+import type { Command, Report } from './ports';
+
+// The contract with patches/react-native-video+6.19.3.patch. A test holds both sides to it.
+
+/** A device event on Android, and a view event on iOS. */
+export const LIVE_EVENT = 'onLiveEvent';
+
+/** Android only. Its payload is the timer's id. */
+export const TIMER_EVENT = 'onLiveTimer';
+
+export interface LiveEvent {
+  type: Report['type'] | Command['type'];
+  attempt: number;
+  /** With `error`: Media3's PlaybackException code, or the NSError code. */
+  code: number;
+}
+
+/** Rides in the source's metadata. A repeated `attempt` changes the text and nothing else. */
+export interface LiveMetadata {
+  attempt: number;
+  title: string;
+  artist: string;
+  description: string;
+}
+
+/** Android's `NativeModules.VideoManager`. */
+export interface TimerModule {
+  startTimerCmd(id: number, delay: number): void;
+  cancelTimerCmd(id: number): void;
+}
+
+/** Ends the link that a tap on the Android notification sends. */
+export const NOW_PLAYING_LINK = '://now-playing';
