@@ -1,0 +1,36 @@
+import type { Station } from '@customTypes/station';
+import { LISTING_LIMITS } from './limits';
+import type { ListingResult } from './read';
+
+/** Fetches and reads the listing. It never rejects: a failure comes back with its cause. */
+export async function downloadListing(
+  station: Station,
+): Promise<ListingResult> {
+  const request = new AbortController();
+  const timer = setTimeout(() => request.abort(), LISTING_LIMITS.timeout);
+  let answered = false;
+  try {
+    const response = await fetch(station.listingUrl, {
+      signal: request.signal,
+      credentials: 'omit',
+    });
+    if (!response.ok) {
+      return { failure: { cause: 'http', status: response.status } };
+    }
+    if (Number(response.headers.get('Content-Length')) > LISTING_LIMITS.bytes) {
+      return { failure: { cause: 'tooLarge' } };
+    }
+    answered = true;
+    const xml = await response.text();
+    // Loaded here so that start-up does not pay for the XML parser.
+    const { readListing } = await import('./read');
+    return await readListing(xml, station, Date.now());
+  } catch {
+    const lost = answered ? 'broken' : 'unreachable';
+    return { failure: { cause: request.signal.aborted ? 'timeout' : lost } };
+  } finally {
+    clearTimeout(timer);
+    // Releases a body that was refused unread.
+    request.abort();
+  }
+}

@@ -1,0 +1,57 @@
+import { TZDate, tzOffset } from '@date-fns/tz';
+
+// The timetable counts in wall minutes: minutes since 1970 as a clock on the station's
+// wall shows them. Every day has 1,440, so 06:00 stays 06:00 across a clock change.
+
+export const DAY = 1440;
+export const MINUTE_MS = 60_000;
+
+/** The remainder that is never negative. */
+export function modulo(value: number, divisor: number): number {
+  return ((value % divisor) + divisor) % divisor;
+}
+
+/** Null when the device cannot work out the zone. */
+export function wallMinute(instant: number, timezone: string): number | null {
+  const minute = Math.floor(
+    instant / MINUTE_MS + tzOffset(timezone, new Date(instant)),
+  );
+  return Number.isNaN(minute) ? null : minute;
+}
+
+/** The instant at which the zone's clocks show this wall minute. */
+export function instantOf(minute: number, timezone: string): number {
+  return new TZDate(
+    1970,
+    0,
+    1 + dayOf(minute),
+    0,
+    modulo(minute, DAY),
+    timezone,
+  ).getTime();
+}
+
+/** The wall minute on the phone's own clock. */
+export function localMinute(instant: number): number {
+  return (
+    Math.floor(instant / MINUTE_MS) - new Date(instant).getTimezoneOffset()
+  );
+}
+
+/** Days since 1970. */
+export function dayOf(minute: number): number {
+  return Math.floor(minute / DAY);
+}
+
+/** Monday is 1 and Sunday is 7. 1970 began on a Thursday. */
+export function weekdayOf(day: number): number {
+  return modulo(day + 3, 7) + 1;
+}
+
+/** The seven days, Monday first, of the week that holds this one. */
+export function weekOf(day: number): number[] {
+  return Array.from(
+    { length: 7 },
+    (_, index) => day - weekdayOf(day) + 1 + index,
+  );
+}
