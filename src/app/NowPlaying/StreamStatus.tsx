@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import InfoButton from '@components/InfoButton';
+import Label from '@components/Label';
+import { useAnnouncement } from '@components/useAnnouncement';
+import { useAppSelector } from '@store/store';
+import { TARGET, TYPE } from '@theme/metrics';
+import { statusDetail, statusLabel } from './statusText';
+
+export default function StreamStatus(): ReactElement {
+  const player = useAppSelector(state => state.player);
+  const label = statusLabel(player);
+  useAnnouncement(label);
+
+  return (
+    <View style={styles.block}>
+      <View style={styles.line}>
+        <Label kind="strong" centered role="status" aria-live="polite">
+          {label}
+        </Label>
+        {(player.offline || player.errorKind !== 'none') && (
+          <InfoButton topic="errors" />
+        )}
+      </View>
+      <Label kind="small" ink="muted" centered style={styles.detail}>
+        {statusDetail(player)}
+      </Label>
+    </View>
+  );
+}
+
+// Both lines keep their height when empty, so the control never moves under a thumb.
+const styles = StyleSheet.create({
+  block: { alignSelf: 'stretch' },
+  line: {
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  detail: { minHeight: TYPE.small.lineHeight },
+});

@@ -1,0 +1,105 @@
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import Card from '@components/Card';
+import Label from '@components/Label';
+import Pill from '@components/Pill';
+import Touch from '@components/Touch';
+import type { ShowRow } from '@services/timetable/rows';
+import { markMatches } from '@services/timetable/search';
+import { SPACE } from '@theme/metrics';
+import { usePalette } from '@theme/theme';
+import { spanText } from '@utils/timeText';
+import { SCHEDULE } from '@utils/wording';
+
+interface ShowCardProps {
+  row: ShowRow;
+  current: boolean;
+  term: string | null;
+  onOpen(showId: string): void;
+}
+
+function Marked({
+  text,
+  term,
+}: {
+  text: string;
+  term: string | null;
+}): ReactElement {
+  const { accent, onAccent } = usePalette();
+  const parts = term ? markMatches(text, term) : [{ text, matched: false }];
+  return (
+    <>
+      {parts.map((part, index) =>
+        part.matched ? (
+          <Text
+            key={index}
+            testID="match"
+            style={{ backgroundColor: accent, color: onAccent }}
+          >
+            {part.text}
+          </Text>
+        ) : (
+          part.text
+        ),
+      )}
+    </>
+  );
+}
+
+export default function ShowCard({
+  row,
+  current,
+  term,
+  onOpen,
+}: ShowCardProps): ReactElement {
+  const { id, title, djNames, genres } = row.airing.show;
+  const time = spanText(row);
+  const spoken = [
+    time,
+    title,
+    ...djNames,
+    ...genres,
+    ...(current ? [SCHEDULE.now] : []),
+  ];
+
+  return (
+    <Touch label={spoken.join(', ')} onPress={() => onOpen(id)}>
+      <Card look={current ? 'current' : 'plain'}>
+        <View style={styles.top}>
+          <Label kind="small" ink="muted">
+            {time}
+          </Label>
+          {current && <Pill text={SCHEDULE.now} lit />}
+        </View>
+        <Label kind="strong">
+          <Marked text={title} term={term} />
+        </Label>
+        {djNames.length > 0 && (
+          <Label kind="small" ink="muted">
+            {djNames.map((name, index) => (
+              <Fragment key={index}>
+                {index > 0 && ', '}
+                <Marked text={name} term={term} />
+              </Fragment>
+            ))}
+          </Label>
+        )}
+        {genres.length > 0 && (
+          <Label kind="small" ink="accent">
+            {genres.join(' · ')}
+          </Label>
+        )}
+      </Card>
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.sm,
+  },
+});

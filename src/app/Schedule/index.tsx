@@ -1,0 +1,121 @@
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import Choices from '@components/Choices';
+import Label from '@components/Label';
+import { usePageStyle } from '@components/Page';
+import ScheduleNotice from '@components/ScheduleNotice';
+import type { ScreenProps } from '@customTypes/navigation';
+import { searchTerm } from '@services/timetable/search';
+import { refreshSchedule } from '@store/schedule';
+import { selectTimetable } from '@store/selectors';
+import { useAppDispatch, useAppSelector } from '@store/store';
+import { SPACE } from '@theme/metrics';
+import { stampText } from '@utils/timeText';
+import { dayOf, weekdayOf } from '@utils/wallClock';
+import { SCHEDULE, WEEKDAYS } from '@utils/wording';
+import Entry from './Entry';
+import { dayEntries, searchEntries } from './entries';
+import SearchField from './SearchField';
+
+const DAY_OPTIONS = WEEKDAYS.map((label, index) => ({
+  value: index + 1,
+  label,
+  short: label.slice(0, 3),
+}));
+
+export default function Schedule({
+  navigation,
+}: ScreenProps<'Schedule'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const timetable = useAppSelector(selectTimetable);
+  const [typed, setTyped] = useState('');
+  const [picked, setPicked] = useState<number | null>(null);
+  // Only a pull shows the spinner; an automatic refresh would jolt the list.
+  const [pulled, setPulled] = useState(false);
+
+  const term = searchTerm(typed);
+  const snapshot = timetable?.snapshot;
+  const minute = timetable?.minute ?? 0;
+  const today = dayOf(minute);
+  const weekday = picked ?? weekdayOf(today);
+  const entries = useMemo(() => {
+    if (!snapshot) {
+      return [];
+    }
+    return term
+      ? searchEntries(snapshot, today, term)
+      : dayEntries(snapshot, today - weekdayOf(today) + weekday);
+  }, [snapshot, term, today, weekday]);
+
+  const openShow = useCallback(
+    (showId: string) => navigation.navigate('ShowDetail', { showId }),
+    [navigation],
+  );
+  const clear = useCallback(() => setTyped(''), []);
+
+  async function pull(): Promise<void> {
+    setPulled(true);
+    await dispatch(refreshSchedule());
+    setPulled(false);
+  }
+
+  const header = snapshot ? (
+    <View style={styles.header}>
+      <SearchField value={typed} onChange={setTyped} />
+      {!term && (
+        <Choices<number>
+          label={SCHEDULE.days}
+          options={DAY_OPTIONS}
+          chosen={weekday}
+          onChoose={setPicked}
+          optionStyle={styles.day}
+        />
+      )}
+      <View style={styles.notes}>
+        <Label kind="small" ink="muted">
+          {SCHEDULE.inStationTime}
+        </Label>
+        <Label kind="small" ink="muted">
+          {SCHEDULE.saved(stampText(snapshot.fetchedAt))}
+        </Label>
+      </View>
+    </View>
+  ) : (
+    <ScheduleNotice />
+  );
+
+  return (
+    <FlatList
+      data={entries}
+      renderItem={({ item }) => (
+        <Entry
+          entry={item}
+          minute={minute}
+          term={term}
+          onOpen={openShow}
+          onClear={clear}
+        />
+      )}
+      ListHeaderComponent={header}
+      contentContainerStyle={usePageStyle()}
+      refreshing={pulled}
+      onRefresh={pull}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      automaticallyAdjustKeyboardInsets
+      // Clipping would take the focus from the search field on Android.
+      removeClippedSubviews={false}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACE.md },
+  day: { minWidth: 44, paddingHorizontal: SPACE.xs },
+  notes: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.lg,
+  },
+});

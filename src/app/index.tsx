@@ -1,0 +1,32 @@
+import { useLayoutEffect, useState, type ReactElement } from 'react';
+import {
+  SafeAreaProvider,
+  initialWindowMetrics,
+} from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { ControlsContext, createRuntime } from '@store/runtime';
+import Navigator from './Navigator';
+import SheetHost from './SheetHost';
+import Themed from './Themed';
+import Toast from './Toast';
+
+export default function App(): ReactElement {
+  const [{ store, controls, Surface, start }] = useState(createRuntime);
+  // A layout effect is undone while the player's view still exists, so the sound can be stopped.
+  useLayoutEffect(start, [start]);
+
+  return (
+    <Provider store={store}>
+      <ControlsContext value={controls}>
+        <Surface />
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <Themed>
+            <Navigator />
+            <Toast />
+            <SheetHost />
+          </Themed>
+        </SafeAreaProvider>
+      </ControlsContext>
+    </Provider>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { RADIUS, SPACE } from '@theme/metrics';
+import { usePalette } from '@theme/theme';
+import Label from './Label';
+import Touch from './Touch';
+
+interface Option<Value> {
+  value: Value;
+  label: string;
+  /** Shown in place of the label where room is short. */
+  short?: string;
+  preview?: ReactNode;
+}
+
+interface ChoicesProps<Value> {
+  label: string;
+  options: Option<Value>[];
+  chosen: Value;
+  onChoose(value: Value): void;
+  optionStyle?: StyleProp<ViewStyle>;
+}
+
+/** One of a few, as a row of buttons that wraps. */
+export default function Choices<Value extends string | number>({
+  label,
+  options,
+  chosen,
+  onChoose,
+  optionStyle,
+}: ChoicesProps<Value>): ReactElement {
+  const { accent, card } = usePalette();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map(option => {
+        const checked = option.value === chosen;
+        return (
+          <Touch
+            key={option.value}
+            role="radio"
+            label={option.label}
+            aria-checked={checked}
+            onPress={() => onChoose(option.value)}
+            style={[
+              styles.option,
+              { backgroundColor: checked ? accent : card },
+              optionStyle,
+            ]}
+          >
+            {option.preview}
+            <Label
+              kind={checked ? 'tag' : 'small'}
+              ink={checked ? 'onAccent' : 'text'}
+              centered
+            >
+              {option.short ?? option.label}
+            </Label>
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
+  option: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    padding: SPACE.sm,
+    borderRadius: RADIUS,
+  },
+});

@@ -1,0 +1,23 @@
+import type { ComponentProps, ReactElement } from 'react';
+import Glyph from '@react-native-vector-icons/material-design-icons';
+import { usePalette } from '@theme/theme';
+import type { Ink } from './Label';
+
+export type IconName = ComponentProps<typeof Glyph>['name'];
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  ink?: Ink;
+}
+
+/** Decoration only: the control around it carries the name. */
+export default function Icon({
+  name,
+  size = 24,
+  ink = 'text',
+}: IconProps): ReactElement {
+  return (
+    <Glyph aria-hidden name={name} size={size} color={usePalette()[ink]} />
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { selectAwaitingSchedule, selectSnapshot } from '@store/selectors';
+import { useAppSelector } from '@store/store';
+import { SPACE } from '@theme/metrics';
+import { SCHEDULE } from '@utils/wording';
+import Label from './Label';
+import RefreshButton from './RefreshButton';
+
+/** Stands where the schedule would, and says why it is not there. */
+export default function ScheduleNotice(): ReactElement {
+  const hasSnapshot = useAppSelector(selectSnapshot) !== null;
+  const awaiting = useAppSelector(selectAwaitingSchedule);
+  const missing = awaiting ? SCHEDULE.loading : SCHEDULE.notLoaded;
+  return (
+    <View style={styles.notice}>
+      <Label ink="muted" centered aria-live="polite">
+        {hasSnapshot ? SCHEDULE.noClock : missing}
+      </Label>
+      {!hasSnapshot && !awaiting && <RefreshButton />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingVertical: SPACE.lg,
+  },
+});

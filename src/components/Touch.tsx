@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { TARGET } from '@theme/metrics';
+
+interface TouchProps extends Omit<PressableProps, 'style'> {
+  /** What a screen reader calls it. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Anything that can be tapped: named, large enough for a thumb, and dimmed while pressed. */
+export default function Touch({
+  label,
+  style,
+  role = 'button',
+  ...rest
+}: TouchProps): ReactElement {
+  return (
+    <Pressable
+      {...rest}
+      role={role}
+      aria-label={label}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: TARGET, minHeight: TARGET, justifyContent: 'center' },
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+});

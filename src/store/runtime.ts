@@ -1,0 +1,90 @@
+import { createContext, useContext, type ComponentType } from 'react';
+import { AppState } from 'react-native';
+import { persistStore } from 'redux-persist';
+import station from '@station';
+import { connectivity } from '@services/player/connectivity';
+import { createPlayer } from '@services/player/controller';
+import { createEngine } from '@services/player/engine';
+import { askForNotifications } from '@services/player/notificationPermission';
+import type { Cancel } from '@services/player/ports';
+import { timers } from '@services/player/timers';
+import { playerChanged } from './player';
+import { selectCaption, selectChosenStream } from './selectors';
+import { foregroundChanged } from './session';
+import { createAppStore, type AppStore } from './store';
+import { runClock } from './wiring/clock';
+import { keepScheduleFresh } from './wiring/refresh';
+import { cancelAll, watch } from './wiring/watch';
+
+export interface Controls {
+  play(): void;
+  stop(): void;
+}
+
+export interface Runtime {
+  store: AppStore;
+  controls: Controls;
+  Surface: ComponentType;
+  start(): Cancel;
+}
+
+function followAppState(store: AppStore): Cancel {
+  const subscription = AppState.addEventListener('change', status => {
+    store.dispatch(foregroundChanged(status !== 'background'));
+    if (status === 'active') {
+      connectivity.recheck();
+    }
+  });
+  return () => subscription.remove();
+}
+
+/** Joins the services to the store. All of it runs outside React. */
+export function createRuntime(): Runtime {
+  const store = createAppStore();
+  const engine = createEngine();
+  const player = createPlayer({
+    streams: station.streams,
+    engine,
+    timers,
+    connectivity,
+    onChange: state => store.dispatch(playerChanged(state)),
+  });
+  let askedForNotifications = false;
+
+  function play(): void {
+    player.play();
+    if (!askedForNotifications) {
+      askedForNotifications = true;
+      askForNotifications();
+    }
+  }
+
+  function start(): Cancel {
+    persistStore(store);
+    return cancelAll(
+      player.attach(),
+      followAppState(store),
+      watch(store, selectChosenStream, stream => player.choose(stream.id)),
+      watch(store, selectCaption, engine.setCaption),
+      runClock(store, timers),
+      keepScheduleFresh(store, timers),
+    );
+  }
+
+  return {
+    store,
+    controls: { play, stop: player.stop },
+    Surface: engine.Surface,
+    start,
+  };
+}
+
+export const ControlsContext = createContext<Controls | null>(null);
+
+export function useControls(): Controls {
+  const controls = useContext(ControlsContext);
+  if (!controls) {
+    throw new Error('useControls needs a ControlsContext above it');
+  }
+  return controls;
+}

@@ -1,0 +1,27 @@
+@font-face {
+  font-family: Inter-Regular;
+  src: url('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
+}
+
+@font-face {
+  font-family: Inter-Bold;
+  src: url('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf');
+}
+
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
