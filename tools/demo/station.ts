@@ -1,0 +1,26 @@
+import type { Station } from '@customTypes/station';
+
+export const BITRATES = { hi: 128, lo: 64 } as const;
+export const LISTING_PATH = '/listing.xml';
+export const SWITCHES_PATH = '/switches';
+
+/** The demo's station file. The preview's is relative, so that one build runs on any port. */
+export function demoStation(origin = ''): Station {
+  return {
+    name: 'Demo Radio',
+    frequency: '89.9 FM (not a real station)',
+    university: 'any university',
+    timezone: 'America/New_York',
+    listingUrl: origin + LISTING_PATH,
+    supportUrl: origin + SWITCHES_PATH,
+    contactAddress: 'demo@example.org',
+    streams: Object.entries(BITRATES).map(([id, bitrateKbps]) => ({
+      id,
+      label: id === 'hi' ? 'High' : 'Low',
+      url: `${origin}/${id}`,
+      format: 'mp3',
+      bitrateKbps,
+      isDefault: id === 'hi',
+    })),
+  };
+}

@@ -1,0 +1,53 @@
+import { BLOWS, MODES, type Fault, type Mode } from './mount';
+
+const NAMES: Record<Fault, string> = {
+  ok: 'Healthy',
+  '404': '404',
+  '503': '503',
+  slow: 'Slow answer (11 s)',
+  weak: 'Weak link (80 kbps)',
+  page: 'A page in place of audio',
+  'hang-up': 'Hang up',
+  'dead-socket': 'Dead socket',
+};
+
+export function isFault(value: string | null): value is Fault {
+  return value !== null && Object.hasOwn(NAMES, value);
+}
+
+function buttons(faults: readonly Fault[], current?: Mode): string {
+  return faults
+    .map(
+      fault =>
+        `<button name="fault" value="${fault}"${fault === current ? ' aria-current="true"' : ''}>${NAMES[fault]}</button>`,
+    )
+    .join(' ');
+}
+
+/** The page of fault switches, given each stream's mode. */
+export function switchesPage(modes: [stream: string, mode: Mode][]): string {
+  const shared = modes.every(([, mode]) => mode === modes[0]?.[1])
+    ? modes[0]?.[1]
+    : undefined;
+  const forms = [['', shared] as const, ...modes].map(
+    ([
+      stream,
+      mode,
+    ]) => `<form method="post"><h2>${stream ? `Only /${stream}` : 'Both streams'}</h2>
+      <input type="hidden" name="stream" value="${stream}">
+      <p>Once: ${buttons(BLOWS)}<p>From now on: ${buttons(MODES, mode)}</form>`,
+  );
+  return `<!doctype html><html lang="en"><meta charset="utf-8">
+    <meta name="viewport" content="width=device-width"><meta name="color-scheme" content="light dark">
+    <title>Demo station switches</title>
+    <style>
+      body { font: 16px/1.5 system-ui; max-width: 46rem; margin: auto; padding: 1rem }
+      button { font: inherit; min-height: 44px; margin: 2px 0; padding: 0 .75rem }
+      [aria-current] { font-weight: bold; outline: 2px solid }
+    </style>
+    <h1>Demo station switches</h1>
+    <p>This station is a demo: its sound is generated and its shows are invented.
+      Play it in <a href="/" target="_blank">another tab</a>, then break it here.
+      The player holds a few seconds of sound, so a fault takes that long to reach you.
+    ${forms.join('')}`;
+}
