@@ -11,6 +11,14 @@ export interface Studio {
   catchUp(): Buffer;
 }
 
+/** Chromium reads 128 KiB before it plays a stream that opens mid-frame, so the burst opens on one. */
+function fromFirstFrame(bytes: Buffer, bitrate: number): Buffer {
+  const frame = Math.floor((144 * bitrate * 1000) / SAMPLE_RATE);
+  const isSync = (at: number): boolean => bytes[at] === 0xff && bytes[at + 1] === 0xfb;
+  const start = bytes.findIndex((_, at) => isSync(at) && (isSync(at + frame) || isSync(at + frame + 1)));
+  return bytes.subarray(Math.max(start, 0));
+}
+
 /** Encodes a signal to MP3 in step with the wall clock. */
 export async function openStudio(
   signal: Signal,
@@ -43,5 +51,5 @@ export async function openStudio(
   }
 
   catchUp();
-  return { burst: () => recent, catchUp };
+  return { burst: () => fromFirstFrame(recent, bitrate), catchUp };
 }
