@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">CollegeRadioPlayer</string>
+    <string name="app_name">College Radio Player</string>
 </resources>

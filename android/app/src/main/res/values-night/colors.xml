@@ -1,0 +1,3 @@
+<resources>
+    <color name="launch_ground">#0D0B13</color>
+</resources>
