@@ -12,7 +12,9 @@ export default function RefreshButton(): ReactElement {
     <TextButton
       label={refreshing ? SCHEDULE.refreshing : SCHEDULE.refresh}
       disabled={refreshing}
-      onPress={() => dispatch(refreshSchedule())}
+      onPress={() => {
+        dispatch(refreshSchedule());
+      }}
     />
   );
 }

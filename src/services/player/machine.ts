@@ -96,6 +96,10 @@ function abandon(state: Machine, now: number): Machine {
   return halt(state, 'paused', 'network', now);
 }
 
+function wasAbandoned(state: Machine): boolean {
+  return state.phase === 'paused' && state.errorKind !== 'none';
+}
+
 function pastDeadline(state: Machine, now: number): boolean {
   // The distance, so that a clock set backwards cannot put the deadline off.
   return Math.abs(now - state.silentSince) >= POLICY.deadline;
@@ -303,8 +307,8 @@ export function advance(
     case 'toggle':
       return wantsSound(state.phase) ? pause(state, now) : play(state, now);
     case 'expired':
-      // Judged on the earlier phase, since the news may itself arrive after the suspension.
-      return wantsSound(previous.phase)
+      // The news can arrive after the suspension that it foretold has already been noticed.
+      return wantsSound(state.phase) || wasAbandoned(state)
         ? halt(state, 'error', 'network', now)
         : state;
     case 'alarm':
