@@ -4,14 +4,14 @@ const { compilerOptions } = require('./tsconfig.json');
 const alias = Object.fromEntries(
   Object.entries(compilerOptions.paths).map(([name, [folder]]) => [
     path.dirname(name),
-    path.resolve(__dirname, path.dirname(folder)),
+    path.dirname(folder),
   ]),
 );
 
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    ['module-resolver', { alias }],
+    ['module-resolver', { alias, cwd: __dirname }],
     // Must stay last.
     'react-native-worklets/plugin',
   ],

@@ -1,0 +1,161 @@
+import assert from 'node:assert/strict';
+import fc from 'fast-check';
+import { createPlayer } from '@services/player/controller';
+import station from '../support/station';
+
+const step = fc.oneof(
+  fc.record({
+    press: fc.constantFrom('play', 'play', 'pause', 'toggle', 'expired'),
+  }),
+  {
+    weight: 3,
+    arbitrary: fc.record({
+      report: fc.constantFrom('sound', 'sound', 'dry', 'end', 'error'),
+      late: fc.constantFrom(0, 0, 0, 1, 2),
+    }),
+  },
+  {
+    weight: 2,
+    arbitrary: fc.record({
+      wait: fc.constantFrom(50, 200, 2_000, 10_000, 45_000, 200_000),
+    }),
+  },
+  fc.record({
+    network: fc.constantFrom('none', 'wifi', 'cellular', 'unknown'),
+  }),
+  fc.oneof(
+    fc.record({ suspend: fc.constantFrom(1_000, 30_000, 600_000) }),
+    fc.record({ choose: fc.constantFrom('hi', 'lo', 'gone', null) }),
+  ),
+);
+
+/** Plays one sequence against an engine and a clock that watch for broken promises. */
+function run(steps, seen) {
+  let now = 0;
+  let emit, setNetwork;
+  let state = { status: 'idle' };
+  let asked = false;
+  let lastAlive = 0;
+  let latest = 0;
+  let sounding = false;
+  const open = new Set();
+  const alarms = new Set();
+
+  function close() {
+    open.delete(latest);
+    sounding = false;
+  }
+
+  const player = createPlayer({
+    streams: station.streams,
+    engine: {
+      connect(attempt) {
+        assert(asked, 'connected unasked');
+        assert(now - lastAlive < 180_000, 'connected past the deadline');
+        assert.equal(attempt, latest + 1);
+        close();
+        open.add((latest = attempt));
+      },
+      hold: close,
+      stop: close,
+      listen: listener => (emit = listener),
+    },
+    timers: {
+      now: () => now,
+      after(delay, task) {
+        const alarm = { at: now + delay, task };
+        alarms.add(alarm);
+        return () => alarms.delete(alarm);
+      },
+    },
+    connectivity: { listen: listener => (setNetwork = listener), recheck() {} },
+    onChange: next => (state = next),
+  });
+  player.attach();
+
+  const stopped = () => ['idle', 'paused', 'error'].includes(state.status);
+  function check() {
+    seen.add(state.status);
+    assert(open.size <= 1 && alarms.size <= 1, 'two connections or two timers');
+    assert(asked || stopped(), 'running unasked');
+    assert.equal(
+      state.status === 'playing',
+      sounding,
+      'the label disagrees with the sound',
+    );
+    if (stopped()) {
+      assert.equal(open.size + alarms.size, 0, 'left running after a stop');
+      assert(!asked || state.errorKind !== 'none', 'gave up without saying so');
+      asked = false;
+    } else {
+      assert(sounding || alarms.size === 1, 'silent with no way forward');
+    }
+  }
+
+  function moveTo(time) {
+    now = Math.max(now, time);
+    lastAlive = sounding ? now : lastAlive;
+  }
+
+  function wait(duration) {
+    const until = now + duration;
+    for (let [alarm] = alarms; alarm?.at <= until; [alarm] = alarms) {
+      alarms.delete(alarm);
+      moveTo(alarm.at);
+      alarm.task();
+      check();
+    }
+    moveTo(until);
+  }
+
+  for (const each of steps) {
+    if (each.press === 'expired') {
+      emit({ type: 'expired' });
+    } else if (each.press) {
+      const before = asked;
+      asked = each.press !== 'pause';
+      lastAlive = now;
+      emit({ type: each.press });
+      // A toggle that stops is the listener's own wish.
+      asked &&= !(each.press === 'toggle' && before && stopped());
+    } else if (each.report) {
+      const attempt = latest - each.late;
+      sounding = open.has(attempt) ? each.report === 'sound' : sounding;
+      lastAlive = sounding ? now : lastAlive;
+      emit({ type: each.report, attempt, kind: 'network' });
+    } else if (each.wait) {
+      wait(each.wait);
+    } else if (each.network) {
+      setNetwork(each.network);
+    } else if (each.suspend) {
+      moveTo(now + each.suspend);
+    } else {
+      player.choose(each.choose);
+    }
+    check();
+  }
+
+  wait(200_000);
+  assert(
+    sounding || stopped(),
+    'a wish to play ended in neither sound nor a stop',
+  );
+}
+
+test('10,000 random histories keep every promise', () => {
+  const seen = new Set();
+  fc.assert(
+    fc.property(fc.array(step, { maxLength: 60, size: 'max' }), steps =>
+      run(steps, seen),
+    ),
+    { seed: 881, numRuns: 10_000 },
+  );
+  expect([...seen].sort()).toEqual([
+    'buffering',
+    'connecting',
+    'error',
+    'idle',
+    'paused',
+    'playing',
+  ]);
+});

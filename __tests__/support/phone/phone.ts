@@ -1,0 +1,105 @@
+import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
+import { createRadio } from '../radio';
+import { androidDouble } from './android';
+import { installJsTimers } from './jsTimers';
+import { iosDouble } from './ios';
+
+/** Milliseconds between JS and the main thread, in each direction. */
+const HOP = 5;
+
+export function memoryStorage(saved = {}) {
+  return {
+    saved,
+    getItem: async key => saved[key] ?? null,
+    setItem: async (key, value) => void (saved[key] = value),
+  };
+}
+
+/** What both systems share: the lock, the network, storage, links and the colour scheme. */
+export function createPhone({ network, storage }) {
+  const timers = installJsTimers();
+  const radio = createRadio(timers.later);
+  radio.network = network;
+  const listeners = {
+    appState: new Set(),
+    network: new Set(),
+    url: new Set(),
+    scheme: new Set(),
+  };
+  const undrawn = [];
+  let locked = false;
+
+  const hop = task => timers.later(task, HOP);
+  const double = (Platform.OS === 'android' ? androidDouble : iosDouble)({
+    radio,
+    timers,
+    hop,
+    isLocked: () => locked,
+  });
+
+  const watch = kind => listener => {
+    listeners[kind].add(listener);
+    return () => listeners[kind].delete(listener);
+  };
+  const tell = (kind, value) =>
+    [...listeners[kind]].forEach(listener => listener(value));
+  const asSubscription = kind => (_name, listener) => ({
+    remove: watch(kind)(listener),
+  });
+  AppState.addEventListener = asSubscription('appState');
+  Linking.addEventListener = asSubscription('url');
+  // The listener never answers, which must hold nothing up.
+  PermissionsAndroid.request = jest.fn(() => new Promise(() => {}));
+
+  function announceNetwork() {
+    hop(() =>
+      double.whenAwake(() =>
+        tell('network', {
+          type: radio.network,
+          isConnected: radio.network !== 'none',
+        }),
+      ),
+    );
+  }
+  radio.onNetwork(announceNetwork);
+
+  function setLocked(next) {
+    if (next !== locked) {
+      locked = next;
+      double.onLockChange();
+      tell('appState', locked ? 'background' : 'active');
+      undrawn.splice(0).forEach(task => task());
+    }
+  }
+
+  const phone = {
+    ...double,
+    radio,
+    storage,
+    later: timers.later,
+    scheme: 'light',
+    announceNetwork,
+    watchNetwork(listener) {
+      announceNetwork();
+      return watch('network')(listener);
+    },
+    watchScheme: watch('scheme'),
+    setScheme(scheme) {
+      phone.scheme = scheme;
+      tell('scheme');
+    },
+    whenDrawing: task =>
+      locked && !double.drawsWhileLocked ? undrawn.push(task) : task(),
+    isLocked: () => locked,
+    lock: () => setLocked(true),
+    unlock: () => setLocked(false),
+    tapNotification() {
+      setLocked(false);
+      tell('url', { url: 'player://now-playing' });
+    },
+    timerCount: () => timers.count() + double.nativeTimerCount(),
+    listenerCount: () =>
+      Object.values(listeners).reduce((sum, each) => sum + each.size, 0),
+  };
+  return phone;
+}

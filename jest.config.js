@@ -1,0 +1,49 @@
+const preset = require('@react-native/jest-preset/jest-preset');
+
+const station = { '^@station$': '<rootDir>/__tests__/support/station.ts' };
+
+/** The whole app, with its real phone engine, on a double of one platform. */
+function phone(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { ...preset.haste, defaultPlatform: platform },
+    testMatch: [`<rootDir>/__tests__/{app,${platform}}/*.test.ts?(x)`],
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/__tests__/support/phone/install.tsx',
+    ],
+    moduleNameMapper: {
+      ...station,
+      // The entry that Metro uses.
+      '^react-native-video$': 'react-native-video/src/index',
+    },
+    transform: {
+      '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+    },
+    transformIgnorePatterns: [
+      'node_modules/(?!@?react-native|@react-navigation|@reduxjs|immer|react-redux|entities|standard-navigation)',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: [
+        '<rootDir>/__tests__/{player,schedule,theme,native,tools}/*.test.ts',
+      ],
+      moduleNameMapper: station,
+      transformIgnorePatterns: ['node_modules/(?!entities)'],
+    },
+    {
+      displayName: 'release',
+      testMatch: ['<rootDir>/__tests__/release/*.test.ts'],
+    },
+    phone('android'),
+    phone('ios'),
+  ],
+};
