@@ -1,0 +1,84 @@
+import { act, screen } from '@testing-library/react-native';
+import { listingXml } from '../../tools/demo/listing';
+import { listen } from '../support/listenerCases';
+import { launch } from '../support/phone/launch';
+
+const HOUR = 3_600_000;
+const NOT_LOADED = 'Schedule not loaded yet – connect to refresh';
+const REPLACEMENT = listingXml([
+  { name: 'All New', day: 1, time: 240, length: 1440 },
+]);
+
+test.each([
+  ['2027-01-04T20:59:00-05:00', 0],
+  ['2027-01-04T21:01:00-05:00', 1],
+])(
+  'a launch at %s, after a refresh at 15:00, fetches %i times',
+  async (at, fetches) => {
+    const first = await launch();
+    await first.quit();
+    const app = await launch({ storage: first.storage, at });
+    await app.wait(5_000);
+    expect(app.fetch).toHaveBeenCalledTimes(fetches);
+  },
+);
+
+test('returning to the app refreshes only a snapshot over 6 hours old', async () => {
+  const app = await launch();
+  for (const fetches of [1, 2]) {
+    await app.lock();
+    await app.wait(4 * HOUR);
+    await app.unlock();
+    expect(app.fetch).toHaveBeenCalledTimes(fetches);
+  }
+});
+
+test('with no snapshot, the network’s return loads the schedule', async () => {
+  const app = await launch({ network: 'none' });
+  expect(screen.getByText(NOT_LOADED)).toBeVisible();
+  app.radio.setNetwork('wifi');
+  await app.wait(1_000);
+  expect(screen.getByText('ON AIR')).toBeVisible();
+  expect(screen.queryByText(/Couldn’t refresh/)).toBeNull();
+});
+
+test('a listing that hangs holds nothing up, and fails after 10 s', async () => {
+  const app = await launch({ listing: null });
+  await app.tap('Play');
+  expect(app.label()).toBe('Playing');
+  await app.wait(8_000);
+  expect(screen.getByText('Loading the schedule…')).toBeVisible();
+  await app.wait(1_000);
+  expect(screen.getByText(NOT_LOADED)).toBeVisible();
+  expect(screen.getByText(/took over 10 seconds/)).toBeOnTheScreen();
+});
+
+test.each([
+  [503, /answered with error 503/],
+  [REPLACEMENT.slice(0, -30), /cut off or damaged/],
+  ['<html><body>Sign in to the Wi-Fi</body></html>', /not a schedule listing/],
+])(
+  'a failed refresh (%#) keeps the old schedule and names the cause',
+  async (listing, cause) => {
+    const app = await launch();
+    await app.tap('Settings');
+    app.listing = listing;
+    await app.tap('Refresh now');
+    expect(screen.getByText(cause)).toBeOnTheScreen();
+    await app.tap('Back');
+    expect(screen.getByText('Basement Tapes Club')).toBeVisible();
+  },
+);
+
+test('pulling the schedule refreshes it, and the lock screen, without touching the sound', async () => {
+  const app = await launch();
+  await listen(app);
+  await app.tap('Schedule');
+  app.listing = REPLACEMENT;
+  const [list] = screen.container.queryAll(node => node.props.refreshControl);
+  await act(() => void list.props.refreshControl.props.onRefresh());
+  await app.wait(1_000);
+  expect(screen.getByText('All New')).toBeVisible();
+  expect(app.lockScreen().title).toBe('All New');
+  expect(app.radio.connections).toEqual([app.heard()]);
+});
