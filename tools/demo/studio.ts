@@ -14,8 +14,11 @@ export interface Studio {
 /** Chromium reads 128 KiB before it plays a stream that opens mid-frame, so the burst opens on one. */
 function fromFirstFrame(bytes: Buffer, bitrate: number): Buffer {
   const frame = Math.floor((144 * bitrate * 1000) / SAMPLE_RATE);
-  const isSync = (at: number): boolean => bytes[at] === 0xff && bytes[at + 1] === 0xfb;
-  const start = bytes.findIndex((_, at) => isSync(at) && (isSync(at + frame) || isSync(at + frame + 1)));
+  const isSync = (at: number): boolean =>
+    bytes[at] === 0xff && bytes[at + 1] === 0xfb;
+  const start = bytes.findIndex(
+    (_, at) => isSync(at) && (isSync(at + frame) || isSync(at + frame + 1)),
+  );
   return bytes.subarray(Math.max(start, 0));
 }
 

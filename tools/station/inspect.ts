@@ -25,7 +25,7 @@ async function inspectListing(station: Station): Promise<Finding[]> {
   return [
     {
       level: 'ok',
-      text: `Listing: ${shows.length} shows in ${slots.length} slots`,
+      text: `Listing: shows ${shows.length}, slots ${slots.length}`,
     },
     ...result.dropped.map(({ title, reason }): Finding => ({
       level: 'warning',
