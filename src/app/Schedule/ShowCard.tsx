@@ -65,41 +65,44 @@ export default function ShowCard({
   return (
     <Touch label={spoken.join(', ')} onPress={() => onOpen(id)}>
       <Card look={current ? 'current' : 'plain'}>
-        <View style={styles.top}>
-          <Label kind="small" ink="muted">
-            {time}
-          </Label>
+        <View style={styles.row}>
+          <View style={styles.text}>
+            <Label kind="small" ink="muted">
+              {time}
+            </Label>
+            <Label kind="strong">
+              <Marked text={title} term={term} />
+            </Label>
+            {djNames.length > 0 && (
+              <Label kind="small" ink="muted">
+                {djNames.map((name, index) => (
+                  <Fragment key={index}>
+                    {index > 0 && ', '}
+                    <Marked text={name} term={term} />
+                  </Fragment>
+                ))}
+              </Label>
+            )}
+            {genres.length > 0 && (
+              <Label kind="small" ink="accent">
+                {genres.join(' · ')}
+              </Label>
+            )}
+          </View>
           {current && <Pill text={SCHEDULE.now} lit />}
         </View>
-        <Label kind="strong">
-          <Marked text={title} term={term} />
-        </Label>
-        {djNames.length > 0 && (
-          <Label kind="small" ink="muted">
-            {djNames.map((name, index) => (
-              <Fragment key={index}>
-                {index > 0 && ', '}
-                <Marked text={name} term={term} />
-              </Fragment>
-            ))}
-          </Label>
-        )}
-        {genres.length > 0 && (
-          <Label kind="small" ink="accent">
-            {genres.join(' · ')}
-          </Label>
-        )}
       </Card>
     </Touch>
   );
 }
 
 const styles = StyleSheet.create({
-  top: {
+  // "Now" drops beneath the text when there is no room beside it.
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: SPACE.sm,
   },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: '65%', gap: SPACE.xs },
 });
