@@ -76,7 +76,9 @@ test('pulling the schedule refreshes it, and the lock screen, without touching t
   await app.tap('Schedule');
   app.listing = REPLACEMENT;
   const [list] = screen.container.queryAll(node => node.props.refreshControl);
-  await act(() => void list.props.refreshControl.props.onRefresh());
+  await act(() => {
+    list.props.refreshControl.props.onRefresh();
+  });
   await app.wait(1_000);
   expect(screen.getByText('All New')).toBeVisible();
   expect(app.lockScreen().title).toBe('All New');

@@ -1,9 +1,9 @@
 import path from 'node:path';
 import { build } from 'vite';
 import { demoStation } from '../demo/station';
-import { PROJECT_ROOT } from '../projectRoot';
+import { PACKAGE_DIR, PREVIEW_DIR, PROJECT_ROOT } from '../folders';
 import { runCommand } from '../runCommand';
-import { buildBrowserApp, PACKAGE_DIR, PREVIEW_DIR } from '../web/build.mts';
+import { buildBrowserApp } from '../web/build.mts';
 
 /** Builds what the `college-radio-player` command needs, so that it runs on Node 20 alone. */
 runCommand(async () => {

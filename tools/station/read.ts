@@ -14,7 +14,7 @@ import {
   type Struct,
 } from 'superstruct';
 import type { Station } from '@customTypes/station';
-import { PROJECT_ROOT } from '../projectRoot';
+import { PROJECT_ROOT } from '../folders';
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { PROJECT_ROOT } from '../projectRoot';
+import { PROJECT_ROOT } from '../folders';
 import { readStation } from './read';
 
 /**

@@ -1,12 +1,8 @@
 import path from 'node:path';
 import { build, mergeConfig, type InlineConfig } from 'vite';
 import type { Station } from '@customTypes/station';
-import { PROJECT_ROOT } from '../projectRoot';
+import { PROJECT_ROOT } from '../folders';
 import { browserConfig } from './config.mts';
-
-export const PACKAGE_DIR = path.join(PROJECT_ROOT, 'dist', 'package');
-/** The browser build on the demo station. */
-export const PREVIEW_DIR = path.join(PACKAGE_DIR, 'app');
 
 export async function buildBrowserApp(
   station: Station,

@@ -3,7 +3,7 @@ import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import type { InlineConfig, Plugin } from 'vite';
 import type { Station } from '@customTypes/station';
-import { PROJECT_ROOT } from '../projectRoot';
+import { PROJECT_ROOT } from '../folders';
 
 const ICONS = '@react-native-vector-icons/material-design-icons';
 const EXTENSIONS = [

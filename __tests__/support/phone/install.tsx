@@ -62,8 +62,12 @@ jest.mock('react-native/Libraries/Utilities/useColorScheme', () => {
   const mocked = require('./device').device;
   return {
     __esModule: true,
-    default: () =>
-      useSyncExternalStore(mocked.phone.watchScheme, () => mocked.phone.scheme),
+    default: function useColorScheme() {
+      return useSyncExternalStore(
+        mocked.phone.watchScheme,
+        () => mocked.phone.scheme,
+      );
+    },
   };
 });
 

@@ -30,12 +30,14 @@ export function iosDouble({ radio, timers, isLocked, hop }) {
     if (silentInPocket && holdsTask) {
       expiry ??= timers.later(expire, BACKGROUND_TIME);
     } else {
-      expiry = void timers.cancel(expiry);
+      timers.cancel(expiry);
+      expiry = undefined;
     }
     if (silentInPocket && !holdsTask) {
       suspension ??= timers.later(suspend, SUSPENDS_AFTER);
     } else {
-      suspension = void timers.cancel(suspension);
+      timers.cancel(suspension);
+      suspension = undefined;
     }
   }
 

@@ -59,7 +59,7 @@ export async function launch({
     quit: () => screen.unmount(),
   };
   for (const name of ACTIONS) {
-    rig[name] = (...args) => act(async () => void phone[name](...args));
+    rig[name] = (...args) => act(async () => phone[name](...args));
   }
 
   global.fetch = rig.fetch = jest.fn(

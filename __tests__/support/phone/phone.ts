@@ -11,7 +11,7 @@ export function memoryStorage(saved = {}) {
   return {
     saved,
     getItem: async key => saved[key] ?? null,
-    setItem: async (key, value) => void (saved[key] = value),
+    setItem: async (key, value) => (saved[key] = value),
   };
 }
 

@@ -1,0 +1,239 @@
+import { listingXml } from '../tools/demo/listing';
+import { DEMO_WEEK } from '../tools/demo/week';
+import { expect, test } from './fixtures';
+
+const MONDAY_15 = { at: '2027-01-04T15:00:00-05:00' };
+const session = page =>
+  page.evaluate(() => [
+    navigator.mediaSession.metadata.title,
+    navigator.mediaSession.metadata.artist,
+    navigator.mediaSession.playbackState,
+  ]);
+const checked = page => page.getByRole('radio', { checked: true });
+const radio = (page, name) => page.getByRole('radio', { name });
+const DEFAULTS = ['System', 'Classic', 'High (128 kbps)'];
+
+test('acceptance 1: fresh install, online', async ({ app, page }) => {
+  await app.open(MONDAY_15);
+  for (const text of [
+    'ON AIR',
+    'Basement Tapes Club',
+    'DJ Rewind',
+    '14:00–16:00',
+  ]) {
+    await expect(app.text(text)).toBeVisible();
+  }
+  await app.press('Settings');
+  await expect(checked(page)).toHaveText(DEFAULTS);
+});
+
+test('acceptance 2: playback in the background', async ({
+  app,
+  demo,
+  page,
+}) => {
+  await app.listen({ at: '2027-01-04T15:59:00-05:00' });
+  await app.playUntilSteady();
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  expect(await session(page)).toEqual([
+    'Basement Tapes Club',
+    'DJ Rewind',
+    'playing',
+  ]);
+  await page.clock.fastForward(60_000);
+  await expect
+    .poll(() => session(page))
+    .toEqual(['Fjørd Frequencies', 'DJ Nørth', 'playing']);
+  await app.expectLive();
+  expect(demo.visits).toHaveLength(1);
+
+  await app.remote('pause');
+  await app.expectSilentFor(1_000);
+  expect(await session(page)).toContain('paused');
+  await app.remote('play');
+  await app.expectLive();
+});
+
+test('acceptance 3: resume after a long pause', async ({ app, demo, page }) => {
+  await app.listen(MONDAY_15);
+  await app.press('Play');
+  await app.expectLive();
+  await app.remote('pause');
+  // 32 s pass at the station, enough to tell old sound from live; 5 minutes pass for the app.
+  await app.expectSilentFor(32_000);
+  await page.clock.fastForward(268_000);
+  expect(app.openCount()).toBe(0);
+  await app.remote('play');
+  await app.expectLive();
+  expect(demo.visits).toHaveLength(2);
+});
+
+test('acceptance 4: progress bar', async ({ app, page }) => {
+  await page.clock.setFixedTime(new Date(MONDAY_15.at));
+  await app.open();
+  const bar = page.getByRole('progressbar');
+  await expect(bar).toHaveAttribute('aria-valuenow', '50');
+  expect((await bar.locator('> :last-child').boundingBox()).width).toBeCloseTo(
+    (await bar.boundingBox()).width / 2,
+    0,
+  );
+  await expect(app.text('60 min elapsed')).toBeVisible();
+  await expect(app.text('60 min remaining')).toBeVisible();
+});
+
+test('acceptance 5: schedule gap', async ({ app, page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await app.open({ at: '2027-01-04T13:30:00-05:00' });
+  await expect(app.text('OFF AIR')).toBeVisible();
+  await app.press('Schedule');
+  await expect(app.text('13:00–14:00').locator('..')).toContainText(
+    'No scheduled programming',
+  );
+  expect(await page.content()).not.toContain('demo@example.org');
+  await app.press('Tap to reveal contact');
+  await expect(app.text('demo@example.org')).toBeVisible();
+  await app.press('Copy');
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toBe('demo@example.org');
+});
+
+test('acceptance 6: stream failure', async ({ app, demo }) => {
+  demo.apply('404');
+  await app.listen();
+  const since = Date.now();
+  await app.press('Play');
+  await expect(app.label).toHaveText('Stream unavailable – retry', {
+    timeout: 60_000,
+  });
+  demo.apply('ok');
+  await app.expectSilentFor(3_000);
+  expect(app.tried()).toEqual(['hi', 'hi', 'hi', 'hi', 'lo']);
+  expect(app.ear.tally(since).sound).toBe(0);
+  await app.press('Retry');
+  await app.expectLive();
+});
+
+test('acceptance 7: search', async ({ app, page }) => {
+  await app.open(MONDAY_15);
+  await app.press('Schedule');
+  await page
+    .getByPlaceholder('Search shows and DJs')
+    .pressSequentially('j oWL');
+  await expect(page.getByRole('heading', { name: /day$/ })).toHaveText([
+    'Monday',
+    'Tuesday',
+    'Thursday',
+  ]);
+  await expect(app.button(/DJ/)).toHaveText([
+    /The Long Way Home/,
+    /The Long Way Home/,
+    /Graveyard Shift/,
+  ]);
+  await expect(page.getByTestId('match')).toHaveText(Array(3).fill('J Owl'));
+});
+
+test('acceptance 8: offline with a saved schedule', async ({
+  app,
+  demo,
+  page,
+  context,
+}) => {
+  await app.open(MONDAY_15);
+  await expect
+    .poll(() => page.evaluate(() => localStorage['persist:schedule']))
+    .toContain('Basement');
+  demo.listing = 500;
+  await page.reload({ waitUntil: 'networkidle' });
+  await context.setOffline(true);
+  await expect(app.label).toHaveText('No connection');
+  await expect(app.control).toBeDisabled();
+  await app.press('Schedule');
+  await expect(page.getByText(/^Saved Mon 4 Jan, 15:0/)).toBeVisible();
+  await expect(
+    app.button('14:00–16:00, Basement Tapes Club, DJ Rewind, Now'),
+  ).toBeVisible();
+});
+
+test('acceptance 9: empty day', async ({ app, demo, page }) => {
+  demo.listing = listingXml(DEMO_WEEK.filter(row => row.day !== 0));
+  await app.open(MONDAY_15);
+  await app.press('Schedule');
+  await radio(page, 'Sunday').click();
+  await expect(app.text('No shows are listed for Sunday')).toBeVisible();
+  await expect(app.button('Tap to reveal contact')).toBeVisible();
+});
+
+test('acceptance 10: theme', async ({ app, page }) => {
+  await app.open();
+  await app.press('Settings');
+  await radio(page, 'Ocean').click();
+  await expect(radio(page, 'Ocean')).toHaveCSS(
+    'background-color',
+    'rgb(0, 79, 120)',
+  );
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(radio(page, 'Ocean')).toHaveCSS(
+    'background-color',
+    'rgb(134, 216, 250)',
+  );
+});
+
+test('acceptance 11: reset preferences', async ({ app, page }) => {
+  await app.listen();
+  await app.press('Play');
+  await app.expectLive();
+  await app.press('Settings');
+  for (const name of ['Dark', 'Sunset', 'Low']) {
+    await radio(page, name).click();
+  }
+  await expect.poll(app.tried).toEqual(['hi', 'lo']);
+  await app.press('Reset preferences');
+  await expect(checked(page)).toHaveText(DEFAULTS);
+  await expect.poll(app.tried).toEqual(['hi', 'lo', 'hi']);
+  await app.expectLive();
+});
+
+test('markup in a listing stays text', async ({ app, demo, page }) => {
+  const name = '<marquee onstart="window.ran=1">Hi</marquee>';
+  demo.listing = listingXml([
+    {
+      name,
+      day: 1,
+      time: 840,
+      length: 120,
+      description: '<img src="/x" onerror="window.ran=1">Plain',
+    },
+  ]);
+  await app.open(MONDAY_15);
+  await expect(app.text(name)).toBeVisible();
+  await app.press('Schedule');
+  await app.press(/marquee/);
+  await expect(app.text('Plain')).toBeVisible();
+  await expect(page.locator('marquee, img')).toHaveCount(0);
+});
+
+test('other screens, the sheets and the XML parser are not part of the first load', async ({
+  app,
+  demo,
+  page,
+}) => {
+  demo.listing = null;
+  await page.coverage.startJSCoverage();
+  await app.open();
+  await page.waitForFunction(() =>
+    performance
+      .getEntriesByType('resource')
+      .some(entry => entry.name.includes('InfoSheet')),
+  );
+  const ran = (await page.coverage.stopJSCoverage()).filter(
+    ({ url, functions }) =>
+      url.includes('/assets/') && functions[0]?.ranges[0].count > 0,
+  );
+  expect(ran.map(({ url }) => url.match(/assets\/([a-z]+)/i)[1])).toEqual([
+    'index',
+  ]);
+});

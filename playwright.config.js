@@ -1,0 +1,20 @@
+const { defineConfig } = require('@playwright/test');
+const { PHONE } = require('./tools/lab/appPage');
+const { launchOptions } = require('./tools/lab/chromium');
+
+module.exports = defineConfig({
+  testDir: 'e2e',
+  // The tests mostly wait for real audio, so more of them run than there are cores.
+  fullyParallel: true,
+  workers: Math.min(2 * require('node:os').availableParallelism(), 6),
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  forbidOnly: true,
+  reporter: 'list',
+  use: {
+    launchOptions: launchOptions(),
+    viewport: PHONE,
+    timezoneId: 'America/New_York',
+    contextOptions: { reducedMotion: 'reduce' },
+  },
+});

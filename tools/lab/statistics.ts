@@ -1,0 +1,5 @@
+export function median(values: number[]): number {
+  return (
+    [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? NaN
+  );
+}
