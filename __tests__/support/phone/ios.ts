@@ -117,7 +117,7 @@ export function iosDouble({ radio, timers, isLocked, hop }) {
     if (command === 'pause') {
       haltAndReport(command);
     } else {
-      holdsTask = true;
+      holdsTask ||= paused;
       review();
       sendLiveEvent(command);
     }
