@@ -6,9 +6,8 @@ import {
 import { Provider } from 'react-redux';
 import { ControlsContext, createRuntime } from '@store/runtime';
 import Navigator from './Navigator';
-import SheetHost from './SheetHost';
+import Overlays from './Overlays';
 import Themed from './Themed';
-import Toast from './Toast';
 
 export default function App(): ReactElement {
   const [{ store, controls, Surface, start }] = useState(createRuntime);
@@ -22,8 +21,7 @@ export default function App(): ReactElement {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <Themed>
             <Navigator />
-            <Toast />
-            <SheetHost />
+            <Overlays />
           </Themed>
         </SafeAreaProvider>
       </ControlsContext>

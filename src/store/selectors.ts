@@ -36,9 +36,10 @@ export const selectWantsSound = (state: RootState): boolean =>
 export const selectChosenStream = (state: RootState): StreamSource =>
   pickStream(station.streams, state.preferences.streamSourceId);
 
+// Not worked out until there is a schedule: the first use of a time zone is slow.
 const selectStationMinute = derive(
-  [(state: RootState) => state.session.now],
-  now => wallMinute(now, station.timezone),
+  [selectSnapshot, (state: RootState) => state.session.now],
+  (snapshot, now) => snapshot && wallMinute(now, station.timezone),
 );
 
 /** The schedule at this minute. Null without a snapshot, or without the station's time. */

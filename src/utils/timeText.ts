@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import {
   DAY,
   dayOf,
@@ -66,9 +65,4 @@ export function localSpanText(span: Span, timezone: string): string | null {
   return first === last
     ? `${dayText(first)} ${spanText({ start, end })}`
     : `${dayText(first)} ${clockText(start)}–${dayText(last)} ${clockText(end)}`;
-}
-
-/** An ISO datetime on the phone's clock. */
-export function stampText(iso: string): string {
-  return format(new Date(iso), 'EEE d MMM, HH:mm');
 }

@@ -10,7 +10,7 @@ import { refreshSchedule } from '@store/schedule';
 import { selectTimetable } from '@store/selectors';
 import { useAppDispatch, useAppSelector } from '@store/store';
 import { SPACE } from '@theme/metrics';
-import { stampText } from '@utils/timeText';
+import { stampText } from '@utils/stampText';
 import { dayOf, weekdayOf } from '@utils/wallClock';
 import { SCHEDULE, WEEKDAYS } from '@utils/wording';
 import Entry from './Entry';
@@ -27,6 +27,7 @@ export default function Schedule({
   navigation,
 }: ScreenProps<'Schedule'>): ReactElement {
   const dispatch = useAppDispatch();
+  const pageStyle = usePageStyle();
   const timetable = useAppSelector(selectTimetable);
   const [typed, setTyped] = useState('');
   const [picked, setPicked] = useState<number | null>(null);
@@ -61,7 +62,6 @@ export default function Schedule({
 
   const header = snapshot ? (
     <View style={styles.header}>
-      <SearchField value={typed} onChange={setTyped} />
       {!term && (
         <Choices<number>
           label={SCHEDULE.days}
@@ -85,31 +85,39 @@ export default function Schedule({
   );
 
   return (
-    <FlatList
-      data={entries}
-      renderItem={({ item }) => (
-        <Entry
-          entry={item}
-          minute={minute}
-          term={term}
-          onOpen={openShow}
-          onClear={clear}
-        />
+    <>
+      {snapshot && (
+        <View style={[pageStyle, styles.search]}>
+          <SearchField value={typed} onChange={setTyped} />
+        </View>
       )}
-      ListHeaderComponent={header}
-      contentContainerStyle={usePageStyle()}
-      refreshing={pulled}
-      onRefresh={pull}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      automaticallyAdjustKeyboardInsets
-      // Clipping would take the focus from the search field on Android.
-      removeClippedSubviews={false}
-    />
+      <FlatList
+        // A new list for each term starts at the top, and draws one screenful before the rest.
+        key={term}
+        data={entries}
+        renderItem={({ item }) => (
+          <Entry
+            entry={item}
+            minute={minute}
+            term={term}
+            onOpen={openShow}
+            onClear={clear}
+          />
+        )}
+        ListHeaderComponent={header}
+        contentContainerStyle={pageStyle}
+        refreshing={pulled}
+        onRefresh={pull}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        automaticallyAdjustKeyboardInsets
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  search: { paddingBottom: SPACE.xs },
   header: { gap: SPACE.md },
   day: { minWidth: 44, paddingHorizontal: SPACE.xs },
   notes: {

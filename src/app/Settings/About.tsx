@@ -12,7 +12,7 @@ import { selectSnapshot } from '@store/selectors';
 import { toastRaised } from '@store/session';
 import { useAppDispatch, useAppSelector } from '@store/store';
 import { SPACE } from '@theme/metrics';
-import { stampText } from '@utils/timeText';
+import { stampText } from '@utils/stampText';
 import { COMMON, SETTINGS } from '@utils/wording';
 
 export default function About(): ReactElement {

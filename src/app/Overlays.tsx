@@ -1,0 +1,40 @@
+import { lazy, type ReactElement } from 'react';
+import { sheetClosed, toastDismissed, toastRaised } from '@store/session';
+import { useAppDispatch, useAppSelector } from '@store/store';
+import { COMMON } from '@utils/wording';
+import Deferred from './Deferred';
+
+const InfoSheet = lazy(() => import('./InfoSheet'));
+const Toast = lazy(() => import('./Toast'));
+
+/** What appears over any screen. */
+export default function Overlays(): ReactElement {
+  const dispatch = useAppDispatch();
+  const topic = useAppSelector(state => state.session.sheet);
+  // In the background a toast would run its timer and pass unseen, so it waits.
+  const toast = useAppSelector(({ session }) =>
+    session.foreground ? session.toast : null,
+  );
+  const closeSheet = (): unknown => dispatch(sheetClosed());
+  const dismissToast = (): unknown => dispatch(toastDismissed());
+
+  function giveUpSheet(): void {
+    closeSheet();
+    dispatch(toastRaised(COMMON.crashed));
+  }
+
+  return (
+    <>
+      {toast !== null && (
+        <Deferred key={toast} onFailure={dismissToast}>
+          <Toast text={toast} onDismiss={dismissToast} />
+        </Deferred>
+      )}
+      {topic && (
+        <Deferred onFailure={giveUpSheet}>
+          <InfoSheet topic={topic} onClose={closeSheet} />
+        </Deferred>
+      )}
+    </>
+  );
+}
