@@ -8,11 +8,6 @@
   src: url('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf');
 }
 
-@font-face {
-  font-family: MaterialDesignIcons;
-  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
-}
-
 html,
 body,
 #root {

@@ -1,9 +1,8 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import Glyph from '@react-native-vector-icons/material-design-icons';
+import type { IconName } from '@theme/icons';
 import { usePalette } from '@theme/theme';
 import type { Ink } from './Label';
-
-export type IconName = ComponentProps<typeof Glyph>['name'];
 
 interface IconProps {
   name: IconName;

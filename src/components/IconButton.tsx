@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Icon, { type IconName } from './Icon';
+import type { IconName } from '@theme/icons';
+import Icon from './Icon';
 import Touch from './Touch';
 
 interface IconButtonProps {

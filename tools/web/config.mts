@@ -1,11 +1,10 @@
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import type { InlineConfig, Plugin } from 'vite';
 import type { Station } from '@customTypes/station';
 import { PROJECT_ROOT } from '../folders';
+import { fontLicence, iconFont, ICON_PACKAGE } from './fonts.mts';
 
-const ICONS = '@react-native-vector-icons/material-design-icons';
 const EXTENSIONS = [
   '.web.tsx',
   '.web.ts',
@@ -31,7 +30,7 @@ function stationModule(station: Station): Plugin {
 
 /**
  * A phone has all of the app on disk. A browser gets the parts that run on first use,
- * unevaluated, once the page has loaded, so that they also open offline.
+ * unevaluated, once it has nothing else to do, so that they also open offline.
  */
 function fetchAhead(): Plugin {
   return {
@@ -41,23 +40,9 @@ function fetchAhead(): Plugin {
         .filter(file => file.type === 'chunk' && !file.isEntry)
         .map(file => file.fileName);
       const link = `Object.assign(document.createElement('link'), { rel: 'modulepreload', href })`;
-      const children = `addEventListener('load', () => document.head.append(...${JSON.stringify(files)}.map(href => ${link})));`;
+      const fetchAll = `() => document.head.append(...${JSON.stringify(files)}.map(href => ${link}))`;
+      const children = `addEventListener('load', () => (window.requestIdleCallback ?? setTimeout)(${fetchAll}));`;
       return [{ tag: 'script', injectTo: 'body', children }];
-    },
-  };
-}
-
-function fontLicence(): Plugin {
-  return {
-    name: 'font-licence',
-    generateBundle() {
-      const source = readFileSync(
-        path.join(
-          PROJECT_ROOT,
-          'node_modules/@expo-google-fonts/inter/LICENSE_FONT',
-        ),
-      );
-      this.emitFile({ type: 'asset', fileName: 'LICENSE_FONT', source });
     },
   };
 }
@@ -73,7 +58,13 @@ export function browserConfig(
     root: path.join(PROJECT_ROOT, 'web'),
     cacheDir: path.join(PROJECT_ROOT, 'node_modules/.vite'),
     base: './',
-    plugins: [react(), stationModule(station), fetchAhead(), fontLicence()],
+    plugins: [
+      react(),
+      stationModule(station),
+      fetchAhead(),
+      iconFont(),
+      fontLicence(),
+    ],
     define: {
       global: 'globalThis',
       __DEV__: JSON.stringify(mode === 'development'),
@@ -83,7 +74,10 @@ export function browserConfig(
       extensions: EXTENSIONS,
       alias: [
         { find: /^react-native$/, replacement: 'react-native-web' },
-        { find: new RegExp(`^${ICONS}$`), replacement: `${ICONS}/static` },
+        {
+          find: new RegExp(`^${ICON_PACKAGE}$`),
+          replacement: `${ICON_PACKAGE}/static`,
+        },
       ],
     },
     optimizeDeps: {

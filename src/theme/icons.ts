@@ -1,0 +1,15 @@
+/** The Material Design icons in use. The browser build ships only these glyphs. */
+export const ICON_NAMES = [
+  'arrow-left',
+  'calendar-month-outline',
+  'close',
+  'cog-outline',
+  'email-outline',
+  'information-outline',
+  'magnify',
+  'play',
+  'refresh',
+  'stop',
+] as const;
+
+export type IconName = (typeof ICON_NAMES)[number];
