@@ -1,4 +1,5 @@
 import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { Dimensions } from 'react-native';
 import {
   SafeAreaProvider,
   initialWindowMetrics,
@@ -9,6 +10,12 @@ import Navigator from './Navigator';
 import Overlays from './Overlays';
 import Themed from './Themed';
 
+// Without metrics nothing is drawn until they have been measured, and a browser has none at first.
+const FIRST_METRICS = initialWindowMetrics ?? {
+  frame: { x: 0, y: 0, ...Dimensions.get('window') },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+
 export default function App(): ReactElement {
   const [{ store, controls, Surface, start }] = useState(createRuntime);
   // A layout effect is undone while the player's view still exists, so the sound can be stopped.
@@ -18,7 +25,7 @@ export default function App(): ReactElement {
     <Provider store={store}>
       <ControlsContext value={controls}>
         <Surface />
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <SafeAreaProvider initialMetrics={FIRST_METRICS}>
           <Themed>
             <Navigator />
             <Overlays />

@@ -1,6 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Reducer, Slice } from '@reduxjs/toolkit';
-import { persistReducer, type PersistState } from 'redux-persist';
+import {
+  persistReducer,
+  type PersistedState,
+  type PersistState,
+} from 'redux-persist';
 import { FORMAT_VERSION, type Fields } from './storedFormat';
 
 /** redux-persist would drop a whole record for one bad field in it. */
@@ -17,6 +21,7 @@ export function persisted<State extends object>(
   slice: Pick<Slice<State>, 'name' | 'reducer' | 'getInitialState'>,
   fields: Fields,
   onWriteFailure: () => void,
+  whenToRestore = (): Promise<void> => Promise.resolve(),
 ): Reducer<State & { _persist: PersistState }> {
   function restore(stored: State, _before: State, current: State): State {
     const initial = slice.getInitialState();
@@ -36,6 +41,7 @@ export function persisted<State extends object>(
     storage: AsyncStorage,
     whitelist: Object.keys(fields),
     deserialize: parseOrSkip,
+    migrate: (stored: PersistedState) => whenToRestore().then(() => stored),
     stateReconciler: restore,
     // On a timeout redux-persist writes the defaults over what slow storage still holds.
     timeout: 0,

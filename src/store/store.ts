@@ -27,6 +27,13 @@ export interface RootState {
 type AppDispatch = ThunkDispatch<RootState, undefined, UnknownAction>;
 export type AppStore = EnhancedStore<RootState> & { dispatch: AppDispatch };
 
+/** Checking a saved schedule and loading its time zone would hold up the first sight of Play. */
+function afterNextPaint(): Promise<void> {
+  return new Promise(resolve =>
+    requestAnimationFrame(() => setTimeout(resolve, 0)),
+  );
+}
+
 export function createAppStore(): AppStore {
   const onWriteFailure = (): void => {
     store.dispatch(toastRaised(COMMON.saveFailed));
@@ -38,7 +45,12 @@ export function createAppStore(): AppStore {
       STORED_PREFERENCES,
       onWriteFailure,
     ),
-    schedule: persisted(scheduleSlice, STORED_SCHEDULE, onWriteFailure),
+    schedule: persisted(
+      scheduleSlice,
+      STORED_SCHEDULE,
+      onWriteFailure,
+      afterNextPaint,
+    ),
     session: sessionSlice.reducer,
   });
   const store = configureStore({
