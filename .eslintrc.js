@@ -48,7 +48,7 @@ module.exports = {
       env: { node: true, es2022: true },
     },
     {
-      files: ['e2e/**', '__tests__/**', '__mocks__/**'],
+      files: ['e2e/**', '__tests__/**'],
       env: { browser: true, jest: true },
     },
     {

@@ -86,7 +86,7 @@ export function iosDouble({ radio, timers, isLocked, hop }) {
     sendLiveEvent(type, code);
   }
 
-  function setupPlayer({ uri, metadata }) {
+  function finishLoad({ uri, metadata }) {
     if (paused || metadata.attempt !== wantedAttempt) {
       return;
     }
@@ -109,7 +109,7 @@ export function iosDouble({ radio, timers, isLocked, hop }) {
     text = { title: source.metadata.title, artist: source.metadata.artist };
     if (source.metadata.attempt !== latestAttempt) {
       latestAttempt = wantedAttempt = source.metadata.attempt;
-      timers.later(() => setupPlayer(source), 3);
+      timers.later(() => finishLoad(source), 3);
     }
   }
 
