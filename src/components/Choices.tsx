@@ -18,6 +18,7 @@ interface ChoicesProps<Value> {
   options: Option<Value>[];
   chosen: Value;
   onChoose(value: Value): void;
+  style?: StyleProp<ViewStyle>;
   optionStyle?: StyleProp<ViewStyle>;
 }
 
@@ -27,11 +28,12 @@ export default function Choices<Value extends string | number>({
   options,
   chosen,
   onChoose,
+  style,
   optionStyle,
 }: ChoicesProps<Value>): ReactElement {
   const { accent, card } = usePalette();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
       {options.map(option => {
         const checked = option.value === chosen;
         return (

@@ -8,7 +8,7 @@ export const SWITCHES_PATH = '/switches';
 export function demoStation(origin = ''): Station {
   return {
     name: 'Demo Radio',
-    frequency: '89.9 FM (not a real station)',
+    frequency: '89.9 FM (demo)',
     university: 'any university',
     timezone: 'America/New_York',
     listingUrl: origin + LISTING_PATH,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import Icon from '@components/Icon';
 import IconButton from '@components/IconButton';
@@ -14,11 +14,15 @@ export default function SearchField({
   onChange(text: string): void;
 }): ReactElement {
   const { palette, scheme } = useAppTheme();
+  const [focused, setFocused] = useState(false);
   return (
     <View
       style={[
         styles.field,
-        { backgroundColor: palette.card, borderColor: palette.border },
+        {
+          backgroundColor: palette.card,
+          borderColor: focused ? palette.accent : palette.border,
+        },
       ]}
     >
       <Icon name="magnify" ink="muted" />
@@ -29,6 +33,8 @@ export default function SearchField({
         placeholderTextColor={palette.muted}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
@@ -52,7 +58,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.xs,
     paddingLeft: SPACE.md,
-    borderWidth: 1,
+    borderWidth: 2,
     borderRadius: RADIUS,
   },
   input: {
@@ -60,7 +66,9 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: TARGET,
     paddingHorizontal: SPACE.xs,
-    borderRadius: RADIUS,
+    // The field's border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     fontFamily: FONTS.regular,
     fontSize: TYPE.body.fontSize,
   },

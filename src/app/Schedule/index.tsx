@@ -1,6 +1,5 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import Choices from '@components/Choices';
 import Label from '@components/Label';
 import { usePageStyle } from '@components/Page';
 import ScheduleNotice from '@components/ScheduleNotice';
@@ -12,16 +11,11 @@ import { useAppDispatch, useAppSelector } from '@store/store';
 import { SPACE } from '@theme/metrics';
 import { stampText } from '@utils/stampText';
 import { dayOf, weekdayOf } from '@utils/wallClock';
-import { SCHEDULE, WEEKDAYS } from '@utils/wording';
+import { SCHEDULE } from '@utils/wording';
+import DayPicker from './DayPicker';
 import Entry from './Entry';
 import { dayEntries, searchEntries } from './entries';
 import SearchField from './SearchField';
-
-const DAY_OPTIONS = WEEKDAYS.map((label, index) => ({
-  value: index + 1,
-  label,
-  short: label.slice(0, 3),
-}));
 
 export default function Schedule({
   navigation,
@@ -62,15 +56,7 @@ export default function Schedule({
 
   const header = snapshot ? (
     <View style={styles.header}>
-      {!term && (
-        <Choices<number>
-          label={SCHEDULE.days}
-          options={DAY_OPTIONS}
-          chosen={weekday}
-          onChoose={setPicked}
-          optionStyle={styles.day}
-        />
-      )}
+      {!term && <DayPicker weekday={weekday} onPick={setPicked} />}
       <View style={styles.notes}>
         <Label kind="small" ink="muted">
           {SCHEDULE.inStationTime}
@@ -119,7 +105,6 @@ export default function Schedule({
 const styles = StyleSheet.create({
   search: { paddingBottom: SPACE.xs },
   header: { gap: SPACE.md },
-  day: { minWidth: 44, paddingHorizontal: SPACE.xs },
   notes: {
     flexDirection: 'row',
     flexWrap: 'wrap',
