@@ -23,7 +23,7 @@ export function dayText(day: number): string {
   return weekdayText(weekdayOf(day));
 }
 
-export function clockText(minute: number): string {
+function clockText(minute: number): string {
   const time = modulo(minute, DAY);
   return [Math.floor(time / 60), time % 60]
     .map(part => String(part).padStart(2, '0'))

@@ -4,7 +4,7 @@ import { TZDate, tzOffset } from '@date-fns/tz';
 // wall shows them. Every day has 1,440, so 06:00 stays 06:00 across a clock change.
 
 export const DAY = 1440;
-export const MINUTE_MS = 60_000;
+const MINUTE_MS = 60_000;
 
 /** The remainder that is never negative. */
 export function modulo(value: number, divisor: number): number {
