@@ -143,7 +143,9 @@ test('a failed save is shown, and the change still applies', async () => {
 test('a snapshot that has genres shows them in the row and as tags', async () => {
   const snapshot = JSON.parse(JSON.parse(VERSION_1[SCHEDULE]).snapshot);
   snapshot.shows[0].genres = ['Dub', 'Drone'];
-  const app = await open(withField(SCHEDULE, 'snapshot', JSON.stringify(snapshot)));
+  const app = await open(
+    withField(SCHEDULE, 'snapshot', JSON.stringify(snapshot)),
+  );
   await app.tap('Schedule');
   expect(screen.getByText('Dub · Drone')).toBeVisible();
   await app.tap(/Kept Safe/);
