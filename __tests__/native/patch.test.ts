@@ -3,6 +3,7 @@ import {
   cpSync,
   mkdirSync,
   mkdtempSync,
+  readdirSync,
   readFileSync,
   rmSync,
   writeFileSync,
@@ -22,9 +23,9 @@ const matches = (text, pattern) =>
   [...new Set([...text.matchAll(pattern)].map(match => match[1]))].sort();
 
 const patched = matches(read(PATCH), /^\+\+\+ b\/(.+)$/gm);
-const ours = execFileSync('git', ['ls-files', 'android', 'ios'], {
-  encoding: 'utf8',
-}).split('\n');
+const ours = ['android/app/src', 'ios/CollegeRadioPlayer'].flatMap(root =>
+  readdirSync(root, { recursive: true }).map(file => path.join(root, file)),
+);
 const sources = [...patched, ...ours].filter(file =>
   /\.(kt|java|swift)$/.test(file),
 );
