@@ -48,10 +48,12 @@ export function weekdayOf(day: number): number {
   return modulo(day + 3, 7) + 1;
 }
 
+/** The day with this weekday in the Monday-to-Sunday week that holds `day`. */
+export function dayInWeek(day: number, weekday: number): number {
+  return day - weekdayOf(day) + weekday;
+}
+
 /** The seven days, Monday first, of the week that holds this one. */
 export function weekOf(day: number): number[] {
-  return Array.from(
-    { length: 7 },
-    (_, index) => day - weekdayOf(day) + 1 + index,
-  );
+  return Array.from({ length: 7 }, (_, index) => dayInWeek(day, index + 1));
 }

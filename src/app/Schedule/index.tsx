@@ -10,7 +10,7 @@ import { selectTimetable } from '@store/selectors';
 import { useAppDispatch, useAppSelector } from '@store/store';
 import { SPACE } from '@theme/metrics';
 import { stampText } from '@utils/stampText';
-import { dayOf, weekdayOf } from '@utils/wallClock';
+import { dayInWeek, dayOf, weekdayOf } from '@utils/wallClock';
 import { SCHEDULE } from '@utils/wording';
 import DayPicker from './DayPicker';
 import Entry from './Entry';
@@ -39,7 +39,7 @@ export default function Schedule({
     }
     return term
       ? searchEntries(snapshot, today, term)
-      : dayEntries(snapshot, today - weekdayOf(today) + weekday);
+      : dayEntries(snapshot, dayInWeek(today, weekday));
   }, [snapshot, term, today, weekday]);
 
   const openShow = useCallback(
