@@ -59,8 +59,7 @@ test('acceptance 2: playback in the background', async ({
 
 test('acceptance 3: resume after a long pause', async ({ app, demo, page }) => {
   await app.listen(MONDAY_15);
-  await app.press('Play');
-  await app.expectLive();
+  await app.playLive();
   await app.remote('pause');
   // 32 s pass at the station, enough to tell old sound from live; 5 minutes pass for the app.
   await app.expectSilentFor(32_000);
@@ -184,8 +183,7 @@ test('acceptance 10: theme', async ({ app, page }) => {
 
 test('acceptance 11: reset preferences', async ({ app, page }) => {
   await app.listen();
-  await app.press('Play');
-  await app.expectLive();
+  await app.playLive();
   await app.press('Settings');
   for (const name of ['Dark', 'Sunset', 'Low']) {
     await radio(page, name).click();

@@ -7,8 +7,7 @@ test('nothing connects before Play; Stop closes the connection and nothing more 
   await app.listen();
   await app.expectSilentFor(2_000);
   expect(demo.visits).toHaveLength(0);
-  await app.press('Play');
-  await app.expectLive();
+  await app.playLive();
   await app.press('Stop');
   await expect.poll(app.openCount).toBe(0);
   await app.expectSilentFor(5_000);
@@ -60,8 +59,7 @@ test('a page in place of audio: it falls back, and names the stream', async ({
 }) => {
   demo.apply('page', 'hi');
   await app.listen();
-  await app.press('Play');
-  await app.expectLive();
+  await app.playLive();
   expect(app.tried()).toEqual(['hi', 'hi', 'hi', 'hi', 'lo']);
   await expect(app.text('Using the Low stream for now')).toBeVisible();
   await app.press('Settings');
@@ -77,8 +75,7 @@ test('slow answer: sound that arrives during a wait cancels the wait', async ({
 }) => {
   demo.apply('slow');
   await app.listen();
-  await app.press('Play');
-  await app.expectLive();
+  await app.playLive();
   await sleep(3_000);
   expect(demo.visits).toHaveLength(1);
 });
@@ -98,8 +95,7 @@ test('slow answer: Stop before it comes stays silent', async ({
 
 test('weak link: it settles on the lower bitrate', async ({ app, demo }) => {
   await app.listen();
-  await app.press('Play');
-  await app.expectLive();
+  await app.playLive();
   demo.apply('weak');
   await expect(app.text('Using the Low stream for now')).toBeVisible({
     timeout: 120_000,
@@ -109,11 +105,7 @@ test('weak link: it settles on the lower bitrate', async ({ app, demo }) => {
   await sleep(5_000);
   expect(app.ear.isSounding()).toBe(true);
   expect(app.ear.behindLive(since + 1_000)).toBeLessThan(30);
-  expect(
-    demo.visits
-      .filter(visit => visit.closedAt === null)
-      .map(visit => visit.stream),
-  ).toEqual(['lo']);
+  expect(demo.openVisits().map(visit => visit.stream)).toEqual(['lo']);
 });
 
 test('offline: it waits without retrying, and rejoins live with the network', async ({
@@ -122,8 +114,7 @@ test('offline: it waits without retrying, and rejoins live with the network', as
   context,
 }) => {
   await app.listen();
-  await app.press('Play');
-  await app.expectLive();
+  await app.playLive();
   await context.setOffline(true);
   demo.apply('dead-socket');
   await expect(app.label).toHaveText('No connection');
@@ -136,8 +127,7 @@ test('offline: it waits without retrying, and rejoins live with the network', as
 
 test('a pause by the browser itself is a stop', async ({ app, page }) => {
   await app.listen();
-  await app.press('Play');
-  await app.expectLive();
+  await app.playLive();
   await page.evaluate(() => document.querySelector('video').pause());
   await expect(app.control).toHaveAccessibleName('Play');
   await expect.poll(app.openCount).toBe(0);
@@ -145,8 +135,7 @@ test('a pause by the browser itself is a stop', async ({ app, page }) => {
 
 test('the switches page breaks the stream', async ({ app, demo, browser }) => {
   await app.listen();
-  await app.press('Play');
-  await app.expectLive();
+  await app.playLive();
   const switches = await browser.newPage();
   await switches.goto(`${demo.origin}/switches`);
   await switches.getByRole('button', { name: '404' }).first().click();

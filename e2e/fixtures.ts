@@ -41,8 +41,7 @@ export const test = base.extend({
       remote: action => pressRemote(page, action),
       text: text =>
         page.getByText(text, { exact: true }).filter({ visible: true }).first(),
-      openCount: () =>
-        demo.visits.filter(visit => visit.closedAt === null).length,
+      openCount: () => demo.openVisits().length,
       tried: () => demo.visits.map(visit => visit.stream),
 
       async open({ at, url = demo.origin } = {}) {
@@ -57,17 +56,20 @@ export const test = base.extend({
         app.ear = await tapPage(page);
       },
       /** Hears a second of sound, and checks that it is live and labelled. */
-      async expectLive(limit = 60_000) {
+      async expectLive() {
         const since = Date.now();
         await expect
-          .poll(() => app.ear.tally(since).sound, { timeout: limit })
+          .poll(() => app.ear.tally(since).sound, { timeout: 60_000 })
           .toBeGreaterThan(1_000);
         expect(app.ear.behindLive(since)).toBeLessThan(LIVE_ENOUGH);
         await expect(app.label).toHaveText('Playing');
       },
-      async playUntilSteady() {
+      async playLive() {
         await app.press('Play');
         await app.expectLive();
+      },
+      async playUntilSteady() {
+        await app.playLive();
         await sleep(11_000);
       },
       async expectSilentFor(duration) {

@@ -10,11 +10,6 @@ import {
 import { launch } from '../support/phone/launch';
 import { setPhoneZone } from '../support/phoneZone';
 
-const checked = () =>
-  screen
-    .getAllByRole('radio', { checked: true })
-    .map(each => each.props.accessibilityLabel);
-
 beforeEach(() => setPhoneZone('America/New_York'));
 
 test('acceptance 1: fresh install, online', async () => {
@@ -31,7 +26,7 @@ test('acceptance 1: fresh install, online', async () => {
   }
   expect(screen.getByText('Next: Fjørd Frequencies, 16:00')).toBeVisible();
   await app.tap('Settings');
-  expect(checked()).toEqual(['System', 'Classic', 'High (128 kbps)']);
+  expect(app.chosen()).toEqual(['System', 'Classic', 'High (128 kbps)']);
   expect(app.radio.connections).toHaveLength(0);
 });
 
@@ -182,6 +177,6 @@ test('acceptance 11: reset preferences', async () => {
   }
   expect(app.heard().stream).toBe('lo');
   await app.tap('Reset preferences');
-  expect(checked()).toEqual(['System', 'Classic', 'High (128 kbps)']);
+  expect(app.chosen()).toEqual(['System', 'Classic', 'High (128 kbps)']);
   expect(app.heard().stream).toBe('hi');
 });

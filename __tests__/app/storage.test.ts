@@ -20,9 +20,7 @@ const open = (changes = {}) =>
 
 async function choices(app) {
   await app.tap('Settings');
-  return screen
-    .getAllByRole('radio', { checked: true })
-    .map(each => each.props.accessibilityLabel);
+  return app.chosen();
 }
 
 test('version 1 opens whole, and is written back unchanged', async () => {

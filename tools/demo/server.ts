@@ -28,6 +28,7 @@ export interface Demo {
   origin: string;
   /** Every request for a stream, in order. */
   visits: Visit[];
+  openVisits(): Visit[];
   /** The listing's XML, an HTTP status to answer with, or null never to answer. */
   listing: string | number | null;
   /** Applies to both streams unless one is named. */
@@ -106,6 +107,7 @@ export async function startDemo({
   const demo: Demo = {
     origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     visits: [],
+    openVisits: () => demo.visits.filter(visit => visit.closedAt === null),
     listing: listingXml(DEMO_WEEK),
     apply(fault, stream) {
       mounts.forEach(

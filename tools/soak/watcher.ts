@@ -75,7 +75,7 @@ export function createWatcher(page: Page, ear: Ear, demo: Demo): Watcher {
         `document.querySelector('[role="status"]').textContent`,
       );
       const sounding = ear.isSounding();
-      const open = demo.visits.filter(visit => visit.closedAt === null).length;
+      const open = demo.openVisits().length;
       const stopped = stoppedAt !== null && Date.now() - stoppedAt > SETTLE;
       forbid('old audio', isOld(), 400);
       forbid('sound unasked', stopped && sounding, 0);

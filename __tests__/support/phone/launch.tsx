@@ -56,6 +56,10 @@ export async function launch({
     label: () =>
       screen.getByRole('status', { includeHiddenElements: true }).props
         .children,
+    chosen: () =>
+      screen
+        .getAllByRole('radio', { checked: true })
+        .map(each => each.props.accessibilityLabel),
     quit: () => screen.unmount(),
   };
   for (const name of ACTIONS) {
